@@ -1,0 +1,14 @@
+const { format } = require('node:util');
+
+let messages = [];
+
+beforeEach(() => {
+  messages = [];
+  for (const method of ['warn', 'error']) {
+    jest.spyOn(console, method).mockImplementation((...args) => messages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages[0]}`);
+});
