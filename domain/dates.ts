@@ -40,6 +40,11 @@ export function formatShortDate(date: string, today: string): string {
   return format(parseISO(date), isCurrentYear || isNearby ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** The local date of an ISO timestamp, as `formatShortDate` writes it. */
+export function formatTimestampDate(timestamp: string, today: string): string {
+  return formatShortDate(toCalendarDate(parseISO(timestamp)), today);
+}
+
 /** "Sun, Feb 14". */
 export function formatWeekdayDate(date: string, today: string): string {
   return `${format(parseISO(date), 'EEE')}, ${formatShortDate(date, today)}`;

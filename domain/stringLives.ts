@@ -69,3 +69,14 @@ export function findLatestEntry<Entry extends TimelineEntry>(
 ): Entry | undefined {
   return [...entries].sort(compareEntries).at(-1);
 }
+
+/** The date on which the strings broke or were replaced. Null unless the life has a start and an end. */
+export function getLifeEndDate({
+  restring,
+  replacedOn,
+  precedesFirstStringing,
+}: StringLife): string | null {
+  if (precedesFirstStringing) return null;
+  if (!restring.brokeOn) return replacedOn;
+  return replacedOn && replacedOn < restring.brokeOn ? replacedOn : restring.brokeOn;
+}
