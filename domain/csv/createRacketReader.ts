@@ -4,27 +4,26 @@ import { parseSport, readSport } from './keywords';
 import type { RowReader } from './RowReader';
 import type { CsvOptions } from './types';
 
-/** Maps normalized names to sports. A name that occurs with both sports maps to undefined. */
+/** Maps each normalized name to the first sport that occurs with it. */
 function indexSports(rackets: readonly { name: string; sport?: Sport }[]) {
-  const sportsByKey = new Map<string, Sport | undefined>();
+  const sportsByKey = new Map<string, Sport>();
   for (const { name, sport } of rackets) {
     if (!sport) continue;
     const key = normalizeName(name);
-    const isConflict = sportsByKey.has(key) && sportsByKey.get(key) !== sport;
-    sportsByKey.set(key, isConflict ? undefined : sport);
+    if (!sportsByKey.has(key)) sportsByKey.set(key, sport);
   }
   return sportsByKey;
 }
 
 /** The returned function leaves `racketName` or `sport` undefined when it needs that option. */
 export function createRacketReader(rows: RowReader[], options: CsvOptions) {
-  const storedSports = indexSports(options.knownRackets ?? []);
-  const statedSports = indexSports(
-    rows.map((row) => ({
-      name: row.getText('racketName'),
+  const racketSports = indexSports([
+    ...(options.knownRackets ?? []),
+    ...rows.map((row) => ({
+      name: row.getText('racketName').trim() || (options.racketName ?? ''),
       sport: parseSport(row.getText('sport')),
     })),
-  );
+  ]);
   const firstSpellings = new Map<string, string>();
 
   return function readRacket(row: RowReader): { racketName?: string; sport?: Sport } {
@@ -34,10 +33,15 @@ export function createRacketReader(rows: RowReader[], options: CsvOptions) {
     row.validateValue('racketName', racketSchema.shape.name, name);
 
     const key = normalizeName(name);
+    const racketSport = racketSports.get(key);
+    if ((readSport(row) ?? racketSport) !== racketSport) {
+      throw row.createError('sport', `does not fit, because ${name} is a ${racketSport} racket`);
+    }
+
     if (!firstSpellings.has(key)) firstSpellings.set(key, name);
     return {
       racketName: row.isVerbatim ? name : firstSpellings.get(key),
-      sport: readSport(row) ?? statedSports.get(key) ?? storedSports.get(key) ?? options.sport,
+      sport: racketSport ?? options.sport,
     };
   };
 }
