@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+import { createDeviceServices } from '@/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(function Root() {
+  return <App services={services} />;
+});
