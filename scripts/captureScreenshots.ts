@@ -1,0 +1,89 @@
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Page } from 'playwright-core';
+
+import { UNITS } from '@/domain/schemas';
+
+import type { Viewport } from './preview/PreviewPage';
+import { enterScene, TOURS } from './preview/scenes';
+import { startPreview } from './preview/startPreview';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const SIZES = ['320x568', '390x844', '430x932'];
+const MAX_EXTRA_HEIGHT = 1600;
+const DEVICE_SCALE_FACTOR = 2;
+
+/** Scrolls the screen to its top, and returns the height of the content below the viewport. */
+function resetScroll(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      (element) => getComputedStyle(element).overflowY === 'auto',
+    );
+    scrollViews.forEach((element) => (element.scrollTop = 0));
+    const visibleViews = scrollViews.filter((element) => !element.closest('[aria-hidden=true]'));
+    return Math.max(
+      0,
+      ...visibleViews.map((element) => element.scrollHeight - element.clientHeight),
+    );
+  });
+}
+
+/** Captures what the phone shows and, when the screen scrolls, all of its content as well. */
+async function captureScene(page: Page, viewport: Viewport, basePath: string): Promise<void> {
+  const hiddenHeight = await resetScroll(page);
+  await page.screenshot({ path: `${basePath}.png` });
+  if (hiddenHeight === 0) return;
+  await page.setViewportSize({
+    ...viewport,
+    height: viewport.height + Math.min(hiddenHeight, MAX_EXTRA_HEIGHT),
+  });
+  await page.screenshot({ path: `${basePath}.full.png` });
+  await page.setViewportSize(viewport);
+}
+
+async function captureScreenshots(): Promise<void> {
+  const { values: options } = parseArgs({
+    options: {
+      size: { type: 'string', multiple: true, default: SIZES },
+      unit: { type: 'string', multiple: true, default: [...UNITS] },
+      tour: { type: 'string', multiple: true, default: Object.keys(TOURS) },
+    },
+  });
+  const runs = options.size.flatMap((size) =>
+    options.unit.flatMap((unit) => options.tour.map((tourName) => ({ size, unit, tourName }))),
+  );
+
+  const preview = await startPreview();
+  try {
+    for (const { size, unit, tourName } of runs) {
+      const tour = TOURS[tourName];
+      const [width, height] = size.split('x').map(Number);
+      if (!tour || !width || !height)
+        throw new Error(`Unknown --tour "${tourName}" or invalid --size "${size}"`);
+
+      const app = await preview.openApp(
+        `${tour.query}&unit=${unit}`,
+        { width, height },
+        DEVICE_SCALE_FACTOR,
+      );
+      for (const scene of tour.scenes) {
+        await enterScene(app, scene);
+        await captureScene(
+          app.page,
+          { width, height },
+          join(OUTPUT_DIRECTORY, `${size}-${unit}`, scene.name),
+        );
+      }
+      await app.page.close();
+      console.log(
+        `${OUTPUT_DIRECTORY}/${size}-${unit}: ${tourName}`,
+        ...new Set(app.consoleProblems),
+      );
+    }
+  } finally {
+    await preview.stopPreview();
+  }
+}
+
+void captureScreenshots();

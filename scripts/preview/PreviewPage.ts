@@ -1,0 +1,67 @@
+import type { Locator, Page } from 'playwright-core';
+
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+/** The first load waits for Metro to build the bundle. */
+const LOAD_TIMEOUT_MS = 300_000;
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch'] as const;
+
+/** Operates the app in a browser by the roles and names that a player perceives. */
+export class PreviewPage {
+  /** Console warnings, console errors and uncaught exceptions. */
+  readonly consoleProblems: string[] = [];
+
+  constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.consoleProblems.push(error.message));
+    page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type())) this.consoleProblems.push(message.text());
+    });
+  }
+
+  async loadApp(url = this.page.url()): Promise<void> {
+    await this.page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+    await this.page.getByRole('heading').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+  }
+
+  /** A string matches the whole name, or the part of it before a comma. */
+  findControl(name: string | RegExp): Locator {
+    const pattern = typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}(,|$)`) : name;
+    return CONTROL_ROLES.map((role) => this.page.getByRole(role, { name: pattern }))
+      .reduce((union, locator) => union.or(locator))
+      .first();
+  }
+
+  async pressControls(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.findControl(name).click();
+  }
+
+  async fillFields(textByLabel: Record<string, string>): Promise<void> {
+    for (const [name, text] of Object.entries(textByLabel)) {
+      await this.page.getByRole('textbox', { name, exact: true }).fill(text);
+    }
+  }
+
+  async selectOption(name: string, label: string): Promise<void> {
+    await this.page.getByRole('combobox', { name }).selectOption({ label });
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  /** Presses "Choose a file" and answers the file picker with `content`. */
+  async chooseFile(content: string | Uint8Array): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControls('Choose a file');
+    await (
+      await fileChooser
+    ).setFiles({
+      name: 'file',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
+  }
+}
