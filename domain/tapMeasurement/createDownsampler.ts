@@ -1,6 +1,6 @@
 import { createLowPassFilter } from './filters';
 
-export const FRAME_SECONDS = 0.01;
+const FRAME_SECONDS = 0.01;
 
 /** The modes that identify a string bed, and the strong harmonics of a voice, are below this. */
 export const MAX_FREQUENCY_HZ = 2800;
@@ -14,6 +14,10 @@ export interface Downsampler {
   pushSamples(samples: Float32Array): Float32Array[];
 }
 
+export function getFrameLength(sampleRate: number): number {
+  return Math.round(sampleRate * FRAME_SECONDS);
+}
+
 /** Converts buffers of any length to frames of `FRAME_SECONDS` at a lower sample rate. */
 export function createDownsampler(sampleRate: number): Downsampler {
   if (!Number.isFinite(sampleRate) || sampleRate < MIN_OUTPUT_SAMPLE_RATE) {
@@ -24,7 +28,7 @@ export function createDownsampler(sampleRate: number): Downsampler {
   const stride = Math.floor(sampleRate / MIN_OUTPUT_SAMPLE_RATE);
   const outputSampleRate = sampleRate / stride;
   const applyLowPass = createLowPassFilter(MAX_FREQUENCY_HZ, sampleRate);
-  const frame = new Float32Array(Math.round(outputSampleRate * FRAME_SECONDS));
+  const frame = new Float32Array(getFrameLength(outputSampleRate));
   let writeIndex = 0;
   let readIndex = 0;
 

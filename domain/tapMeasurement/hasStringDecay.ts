@@ -1,16 +1,18 @@
+import { getFrameLength } from './createDownsampler';
 import { convertPowerToDb } from './decibels';
 
-const BLOCK_SECONDS = 0.04;
+/** 40 ms, which separates a mode from sound more than 25 Hz away. */
+const BLOCK_FRAME_COUNT = 4;
 
-/** After the first block, 99% of taps have lost under 20 dB. A knock or a clap has lost 40 dB. */
+/** After the first block, 99% of taps have lost under 20 dB. A knock has all but ended. */
 const MAX_INITIAL_DROP_DB = 28;
 
 /** An electronic beep holds its level over these blocks, however abruptly it ends afterwards. */
 const SUSTAIN_BLOCK_COUNT = 3;
 const MIN_SUSTAIN_VARIATION_DB = 0.5;
 
-/** Most taps lose 20 dB or more by the end of the sound, but beating can hide nearly all of it. */
-const MIN_DECAY_DB = 2;
+/** More than a hum fluctuates under a clap. Most taps lose over 20 dB by the end of the sound. */
+const MIN_DECAY_DB = 4;
 
 /** Whether the level of `sound` at `frequencyHz` outlasts the attack and then decays. */
 export function hasStringDecay(
@@ -36,7 +38,7 @@ function computeBlockLevelsDb(
   frequencyHz: number,
   sampleRate: number,
 ): number[] {
-  const blockLength = Math.floor(BLOCK_SECONDS * sampleRate);
+  const blockLength = BLOCK_FRAME_COUNT * getFrameLength(sampleRate);
   return Array.from({ length: Math.floor(sound.length / blockLength) }, (_, index) => {
     const block = sound.subarray(index * blockLength, (index + 1) * blockLength);
     return convertPowerToDb(computeGoertzelPower(block, frequencyHz / sampleRate));

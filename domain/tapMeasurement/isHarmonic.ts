@@ -6,7 +6,7 @@ const MIN_PITCH_HZ = 80;
 /** As a fraction of the pitch. One unrelated peak in 10 is this near to a multiple by chance. */
 const MAX_HARMONIC_DEVIATION = 0.05;
 
-/** A string bed has modes near 2 and 3 times its fundamental, but they are a minority of its peaks. */
+/** A string bed has modes near 2 and 3 times its fundamental, but only among many other peaks. */
 const MIN_HARMONIC_SHARE = 0.75;
 
 /**

@@ -5,7 +5,7 @@ import type { Peak } from './findPeaks';
 
 /** A string bed's higher modes lie near 1.57, 2.0, 2.12 and 2.3 times its fundamental. */
 const MODE_RATIO_RANGES: NumberRange[] = [
-  { min: 1.5, max: 1.68 },
+  { min: 1.45, max: 1.68 },
   { min: 1.95, max: 2.36 },
 ];
 
