@@ -2,6 +2,7 @@ import { sumBy } from '@/domain/numbers';
 
 /** Android cannot read a value of more than about 2 MB. */
 export const MAX_CHUNK_BYTES = 1_000_000;
+const MAX_UTF8_BYTES_PER_CHARACTER = 3;
 
 /** Consecutive items of a collection, stored as one JSON array. */
 export interface Chunk {
@@ -16,11 +17,16 @@ export interface ChunkPlan {
   writes: [key: string, value: string][];
 }
 
+function countRequiredChunks(text: string): number {
+  if (text.length * MAX_UTF8_BYTES_PER_CHARACTER <= MAX_CHUNK_BYTES) return 1;
+  return Math.ceil(new TextEncoder().encode(text).length / MAX_CHUNK_BYTES);
+}
+
 /** Splits evenly, which leaves each part room to grow before it must split again. */
 function serializeItems(items: readonly unknown[]): { items: readonly unknown[]; text: string }[] {
   if (items.length === 0) return [];
   const text = JSON.stringify(items);
-  const partCount = Math.ceil(new TextEncoder().encode(text).length / MAX_CHUNK_BYTES);
+  const partCount = countRequiredChunks(text);
   if (partCount === 1 || items.length === 1) return [{ items, text }];
 
   const partLength = Math.ceil(items.length / partCount);

@@ -13,12 +13,15 @@ export const MAX_PHOTO_BYTES = 20_000_000;
 export interface BackupData {
   logbook: Logbook;
   createdAt: string;
+  /** The photos that have an archive entry. One whose file was missing is not among them. */
+  photoUris: string[];
 }
 
 const itemsSchema = z.array(z.unknown());
 const envelopeSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   createdAt: z.iso.datetime(),
+  photoUris: z.array(z.string()),
   rackets: itemsSchema,
   records: itemsSchema,
   restrings: itemsSchema,
@@ -26,9 +29,9 @@ const envelopeSchema = z.object({
   settings: z.unknown(),
 });
 
-export function encodeBackupData({ logbook, createdAt }: BackupData): Uint8Array {
+export function encodeBackupData({ logbook, ...metadata }: BackupData): Uint8Array {
   return new TextEncoder().encode(
-    JSON.stringify({ formatVersion: FORMAT_VERSION, createdAt, ...logbook }),
+    JSON.stringify({ formatVersion: FORMAT_VERSION, ...metadata, ...logbook }),
   );
 }
 
@@ -43,5 +46,5 @@ export function decodeBackupData(bytes: Uint8Array): BackupData {
   if (!envelope || !parsed?.isIntact) {
     throw new FileRejectedError('damagedBackup', `${DATA_ENTRY_NAME} does not match the schema`);
   }
-  return { logbook: parsed.logbook, createdAt: envelope.createdAt };
+  return { logbook: parsed.logbook, createdAt: envelope.createdAt, photoUris: envelope.photoUris };
 }

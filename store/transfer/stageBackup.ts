@@ -52,6 +52,12 @@ export async function stageBackup(
     const entry = entries.get(namePrefix + photoUri);
     return entry ? [{ photoUri, entry }] : [];
   });
+  if (photos.length < data.photoUris.length) {
+    throw new FileRejectedError(
+      'damagedBackup',
+      `${photos.length} of ${data.photoUris.length} photos have an entry`,
+    );
+  }
   for (const { entry } of photos) assertWithinLimit(entry.size, MAX_PHOTO_BYTES, 'photoTooLarge');
 
   const stagedPhotos = new Map<string, string>();

@@ -21,13 +21,16 @@ async function findPhotoFiles(files: FileService, photoUris: string[]) {
 export async function writeBackup(
   files: FileService,
   uri: string,
-  data: BackupData,
+  data: Omit<BackupData, 'photoUris'>,
   options: TransferOptions,
 ): Promise<{ missingPhotoCount: number }> {
-  const dataBytes = encodeBackupData(data);
-  assertWithinLimit(dataBytes.length, MAX_DATA_BYTES, 'dataTooLarge');
   const photoUris = listPhotoUris(data.logbook);
   const photoFiles = await findPhotoFiles(files, photoUris);
+  const dataBytes = encodeBackupData({
+    ...data,
+    photoUris: photoFiles.map(({ photoUri }) => photoUri),
+  });
+  assertWithinLimit(dataBytes.length, MAX_DATA_BYTES, 'dataTooLarge');
 
   const totalBytes = dataBytes.length + sumBy(photoFiles, ({ size }) => size);
   let writtenBytes = 0;
