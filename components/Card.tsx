@@ -30,11 +30,15 @@ export function Card({ children, isHighlighted, edgeColor, style }: Props) {
 }
 
 /** A card of rows, with a divider between each two. */
-export function ListCard({ children }: { children: ReactNode }) {
+export function ListCard({ children, isHighlighted, style }: Omit<Props, 'edgeColor'>) {
+  const dividerStyle = {
+    borderTopWidth: BORDER_WIDTH,
+    borderTopColor: isHighlighted ? colors.highlightBorder : colors.border,
+  };
   return (
-    <Card style={styles.list}>
+    <Card isHighlighted={isHighlighted} style={[styles.list, style]}>
       {Children.map(Children.toArray(children), (row, index) => (
-        <View style={index > 0 && styles.dividedRow}>{row}</View>
+        <View style={index > 0 && dividerStyle}>{row}</View>
       ))}
     </Card>
   );
@@ -53,5 +57,4 @@ const styles = StyleSheet.create({
   highlighted: { backgroundColor: colors.highlight, borderColor: colors.highlightBorder },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   list: { paddingVertical: 2, gap: 0 },
-  dividedRow: { borderTopWidth: BORDER_WIDTH, borderTopColor: colors.border },
 });

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, createTint } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { ListCard } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Fill } from './Stack';
+import { Fill, Row } from './Stack';
 import { type TextAction, TextButton } from './TextButton';
 
 interface Props {
@@ -16,13 +15,10 @@ interface Props {
   action?: TextAction;
 }
 
-/** A one-sentence insight, hint or error, with an optional way to act on it. */
-export function Notice({ message, icon = 'bulb-outline', isError, action }: Props) {
+/** One of several notices in a highlighted `ListCard`. */
+export function NoticeRow({ message, icon = 'bulb-outline', isError, action }: Props) {
   return (
-    <Card
-      isHighlighted
-      style={[styles.notice, isError && styles.error, action && styles.withAction]}
-    >
+    <Row style={[styles.row, action && styles.withAction]}>
       <Icon
         name={isError ? 'alert-circle-outline' : icon}
         size={22}
@@ -38,17 +34,26 @@ export function Notice({ message, icon = 'bulb-outline', isError, action }: Prop
           </View>
         )}
       </Fill>
-    </Card>
+    </Row>
+  );
+}
+
+/** A one-sentence insight, hint or error, with an optional way to act on it. */
+export function Notice(props: Props) {
+  return (
+    <ListCard isHighlighted style={props.isError && styles.error}>
+      <NoticeRow {...props} />
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.item, paddingVertical: 12 },
+  row: { paddingVertical: 11 },
   error: {
     backgroundColor: createTint(colors.danger),
     borderColor: createTint(colors.danger, 0.35),
   },
-  withAction: { alignItems: 'flex-start', paddingBottom: 2 },
+  withAction: { alignItems: 'flex-start', paddingBottom: 0 },
   message: { fontSize: 14, lineHeight: 21 },
-  action: { alignItems: 'flex-start' },
+  action: { alignItems: 'flex-start', marginTop: -4 },
 });

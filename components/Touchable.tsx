@@ -25,7 +25,7 @@ export function Touchable({ label, role = 'button', style, onPress, ...pressable
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

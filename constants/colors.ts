@@ -31,6 +31,7 @@ export const colors = {
 
 export const gradients = {
   screen: [colors.background, '#0D1F14'],
+  footerFade: ['#0D1D1300', '#0D1D13'],
   card: ['rgba(28, 28, 30, 0.85)', 'rgba(14, 14, 16, 0.7)'],
   primaryButton: ['#FFD54F', '#FFA000'],
 } as const;

@@ -66,7 +66,7 @@ export function parseLogbook(input: UnparsedLogbook): { logbook: Logbook; isInta
   const records = filterValidItems(input.records, compiledRecordSchema, hasRacket);
   const restrings = filterValidItems(input.restrings, compiledRestringSchema, hasRacket);
   const tapTests = filterValidItems(input.tapTests, tapTestSchema, hasRacket);
-  const settings = settingsSchema.safeParse(input.settings);
+  const settings = z.validate(settingsSchema, input.settings) ? input.settings : undefined;
 
   const strungRacketIds = new Set(restrings.map(({ racketId }) => racketId));
   const rebuiltStringings = rackets
@@ -79,10 +79,10 @@ export function parseLogbook(input: UnparsedLogbook): { logbook: Logbook; isInta
       records,
       restrings: restrings.concat(rebuiltStringings),
       tapTests,
-      settings: settings.data ?? EMPTY_LOGBOOK.settings,
+      settings: settings ?? EMPTY_LOGBOOK.settings,
     },
     isIntact:
-      settings.success &&
+      settings !== undefined &&
       rebuiltStringings.length === 0 &&
       rackets.length === input.rackets.length &&
       records.length === input.records.length &&

@@ -1,10 +1,12 @@
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** "1 match", "2 matches", "10,000 records". */
 export function formatCount(count: number, singular: string): string {
   return `${formatInteger(count)} ${pluralizeNoun(count, singular)}`;
 }
 
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
+  return INTEGER_FORMAT.format(value);
 }
 
 export function pluralizeNoun(count: number, singular: string): string {

@@ -88,5 +88,5 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
 
 const styles = StyleSheet.create({
   pager: { flex: 1, backgroundColor: colors.photoBackground },
-  page: { overflow: 'hidden' },
+  page: { height: '100%', overflow: 'hidden' },
 });

@@ -1,3 +1,4 @@
+import { Button } from '@/components/Button';
 import { DateField } from '@/components/form/DateField';
 import { Field, PickerBox } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -27,7 +28,7 @@ import { StringSetupFields } from './components/StringSetupFields';
 const TITLES = { add: 'Add racket', edit: 'Edit racket', duplicate: 'Duplicate racket' };
 
 export function RacketFormScreen({ navigation, route: { params } }: ScreenProps<'RacketForm'>) {
-  const { addRacket, updateRacket } = useActions();
+  const { addRacket, updateRacket, updateSettings } = useActions();
   const { rackets } = useLogbook();
   const unit = useUnit();
   const today = useToday();
@@ -57,9 +58,18 @@ export function RacketFormScreen({ navigation, route: { params } }: ScreenProps<
   if (params && !racket) return <MissingItemScreen itemName="racket" />;
 
   const { values, bindField } = form;
+  const otherUnit = unit === 'lbs' ? 'kg' : 'lbs';
+  // A new player has not seen Settings yet.
+  const unitSwitch = rackets.length === 0 && (
+    <Button
+      label={`Use ${otherUnit}`}
+      variant="text"
+      onPress={() => updateSettings({ unit: otherUnit })}
+    />
+  );
 
   return (
-    <FormScreen title={TITLES[params?.mode ?? 'add']} form={form}>
+    <FormScreen title={TITLES[params?.mode ?? 'add']} form={form} headerAction={unitSwitch}>
       <TextField
         label="Name"
         placeholder="What you call this racket"

@@ -36,7 +36,11 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             label={option.label}
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              value === undefined && styles.unansweredSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="action"
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   segment: { flex: 1, paddingHorizontal: 2, borderRadius: radii.segment },
+  unansweredSegment: { marginHorizontal: 2, backgroundColor: colors.tile },
   selectedSegment: { backgroundColor: colors.primary },
 });

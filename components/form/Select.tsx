@@ -75,7 +75,6 @@ export function Select<Value extends string>({ onChange, renderValue, ...choice 
     <View style={styles.container}>
       <View aria-hidden>{renderValue(selectedLabel)}</View>
       <Picker
-        accessibilityRole="combobox"
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
@@ -92,5 +91,12 @@ const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   wheelItem: { color: colors.text, fontFamily: fonts.medium, fontSize: 18 },
   // The native control takes the touches. At an opacity of exactly 0, TalkBack would skip it.
-  touchLayer: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 },
+  touchLayer: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.004,
+    color: colors.text,
+    backgroundColor: colors.sheet,
+  },
 });

@@ -22,7 +22,7 @@ export function RestringBadge({ racket }: { racket: Racket }) {
   return (
     <Row gap={5} style={[styles.badge, { backgroundColor: createTint(color) }]}>
       <Icon name={icon} size={15} color={color} />
-      <AppText variant="action" color={color}>
+      <AppText testID="restring-badge" variant="action" color={color}>
         {label}
       </AppText>
     </Row>

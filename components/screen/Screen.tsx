@@ -76,7 +76,14 @@ export function Screen({
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            {isScrollable && (
+              <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
+            )}
+            {footer}
+          </View>
+        )}
         {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -90,6 +97,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.item,
     paddingBottom: spacing.block,
+  },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.screen,
+    left: 0,
+    right: 0,
+    height: spacing.screen,
+    pointerEvents: 'none',
   },
   floatingAction: { position: 'absolute', right: spacing.screen, bottom: spacing.block },
 });

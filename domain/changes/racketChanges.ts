@@ -55,15 +55,13 @@ export function updateRacket(
   const [stringing, ...otherStringings] = filterByRacket(logbook.restrings, racket.id);
   if (!stringing || otherStringings.length > 0) return next;
 
-  const { defaultTensionLbs, stringType } = { ...racket, ...changes };
+  const { defaultTensionLbs, stringType, sport } = { ...racket, ...changes };
+  const isSportChanged = sport !== racket.sport;
   // The crosses of the other sport would be out of range.
-  const crossesLbs =
-    (changes.sport ?? racket.sport) === racket.sport
-      ? stringing.splitTension?.crossesLbs
-      : undefined;
+  const crossesLbs = isSportChanged ? undefined : stringing.splitTension?.crossesLbs;
+  const isTensionChanged = isSportChanged || defaultTensionLbs !== racket.defaultTensionLbs;
   return updateRestring(next, stringing, {
-    ...(defaultTensionLbs !== racket.defaultTensionLbs &&
-      combineTensions(defaultTensionLbs, crossesLbs)),
+    ...(isTensionChanged && combineTensions(defaultTensionLbs, crossesLbs)),
     ...(stringType !== racket.stringType && { stringType }),
   });
 }

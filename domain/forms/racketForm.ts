@@ -84,10 +84,12 @@ export function createRacketFormValues(context: RacketFormContext): RacketFormVa
 }
 
 function parseStringing(values: RacketFormValues, context: RacketFormContext) {
-  // Editing does not show the crosses, and a change of sport discards their tension.
-  const isSportChanged =
-    context.source?.mode === 'edit' && context.source.racket.sport !== values.sport;
-  return parseStringingValues(isSportChanged ? { ...values, crossTension: '' } : values, {
+  const { source } = context;
+  // An edit does not show the crosses. They count only while it corrects their stringing's mains.
+  const ignoresCrosses =
+    source?.mode === 'edit' &&
+    (source.restrings.length > 1 || source.racket.sport !== values.sport);
+  return parseStringingValues(ignoresCrosses ? { ...values, crossTension: '' } : values, {
     ...context,
     sport: values.sport,
     prefill: getPrefill(context),

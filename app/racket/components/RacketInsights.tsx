@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Notice } from '@/components/Notice';
+import { ListCard } from '@/components/Card';
+import { Notice, NoticeRow } from '@/components/Notice';
 import { useActions } from '@/contexts/StoreContext';
 import { formatShortDate } from '@/domain/dates';
 import { feelsDeadWhileOk, suggestThreshold } from '@/domain/insights';
@@ -40,26 +41,26 @@ export function RacketInsights({ racket }: { racket: Racket }) {
   const isJustRestrung = restrings.length > 1 && racket.matchesSinceRestring === 0;
   const typicalMatchCount = suggestThreshold(racket, lives);
   return (
-    <>
+    <ListCard isHighlighted>
       {isJustRestrung && currentTapTests.length === 0 && (
-        <Notice
+        <NoticeRow
           icon="mic-outline"
-          message="Fresh strings. Tap them now, and later tests can show how much they have loosened."
+          message="Tap your new strings now, to measure later how much they have loosened."
           action={{
             label: 'Take a tap test',
             onPress: () => navigation.navigate('TapTest', { racketId: racket.id }),
           }}
         />
       )}
-      <Notice message={describeLimit(racket, unit)} />
+      <NoticeRow message={describeLimit(racket, unit)} />
       {feelsDeadWhileOk(racket, lives) && (
-        <Notice
+        <NoticeRow
           icon="hand-left-outline"
           message="You last marked these strings dead. The tension is still OK, but feel alone is a good reason to restring."
         />
       )}
       {typicalMatchCount !== null && (
-        <Notice
+        <NoticeRow
           icon="analytics-outline"
           message={`Strings on this racket typically last you ${formatCount(typicalMatchCount, 'match')}, and your limit is ${racket.restringAfterMatches}.`}
           action={{
@@ -68,6 +69,6 @@ export function RacketInsights({ racket }: { racket: Racket }) {
           }}
         />
       )}
-    </>
+    </ListCard>
   );
 }

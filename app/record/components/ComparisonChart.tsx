@@ -5,6 +5,7 @@ import { computeExtent, createScale, useCardContentWidth } from '@/components/ch
 import { BarSeries, getBarCenter } from '@/components/charts/Series';
 import { colors } from '@/constants/colors';
 import { formatShortDate } from '@/domain/dates';
+import { TENSION_STEP_LBS } from '@/domain/limits';
 import type { RecordComparison } from '@/domain/tensionHistory';
 import { formatCount } from '@/domain/text';
 import { formatTension, formatTensionValue } from '@/domain/units';
@@ -59,7 +60,9 @@ export function ComparisonChart({ records, averageLbs }: RecordComparison) {
   if (!first || !current) return null;
 
   const averageY = scaleY(averageLbs);
-  const average = formatTension(averageLbs, unit);
+  // Explains the arrow on a bar that shows the same figure as the rounded average.
+  const isAverageRounded = averageLbs % TENSION_STEP_LBS !== 0;
+  const average = `${isAverageRounded ? 'about ' : ''}${formatTension(averageLbs, unit)}`;
   const label = `This match, at ${formatTension(current.tensionLbs, unit)}, is ${describePosition(current.tensionLbs, averageLbs)} the average of ${average} over ${formatCount(records.length, 'match')}`;
   /** Above the bar, and above the average line when that would cross the text. */
   const getValueY = (barY: number) =>

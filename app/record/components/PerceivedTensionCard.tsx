@@ -38,7 +38,9 @@ export function PerceivedTensionCard({
 
   return (
     <Card style={styles.card}>
-      <AppText variant="overline">Perceived tension</AppText>
+      <AppText variant="overline" style={styles.label}>
+        Perceived tension
+      </AppText>
       <Stepper
         quantityName="tension"
         value={perceivedTensionLbs}
@@ -83,5 +85,6 @@ export function PerceivedTensionCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 14 },
+  label: { marginBottom: 6 },
   slider: { height: MIN_TOUCH_SIZE },
 });

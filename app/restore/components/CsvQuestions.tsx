@@ -35,13 +35,13 @@ export function CsvQuestions({ questions, initialAnswers, onSubmit }: Props) {
     >
       <Notice
         icon="help-circle-outline"
-        message="The file leaves this open. Your answers apply only to rows that do not say."
+        message="Your file leaves a few things out. These answers fill only those gaps."
       />
       {questions.includes('racketName') && (
         <TextField
           label="Racket name"
           autoCapitalize="words"
-          hint="The name of one of your rackets adds the rows to it."
+          hint="Enter a new name, or the name of a racket that you already have."
           {...bindField('racketName')}
           value={values.racketName ?? ''}
         />
