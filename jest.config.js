@@ -17,7 +17,7 @@ function createProject(platform) {
       '<rootDir>/test/setup/libraryMocks.js',
       '<rootDir>/test/setup/failOnWarning.js',
     ],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/e2e/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(e2e|release)/'],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     // gifted-charts leaves timeouts running after unmount.

@@ -29,6 +29,17 @@ function resetScroll(page: Page): Promise<number> {
   });
 }
 
+/** Imitates a 130% font scale, which a browser lacks. Titles and figures have a cap, and stay as they are. */
+function enlargeText(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const rules = [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules]);
+    for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
+      if (parseFloat(style.fontSize) <= 18) style.fontSize = `calc(${style.fontSize} * 1.3)`;
+      if (parseFloat(style.lineHeight) <= 26) style.lineHeight = `calc(${style.lineHeight} * 1.3)`;
+    }
+  });
+}
+
 /** Captures what the phone shows and, when the screen scrolls, all of its content as well. */
 async function captureScene(page: Page, viewport: Viewport, basePath: string): Promise<void> {
   const hiddenHeight = await resetScroll(page);
@@ -47,6 +58,7 @@ async function captureScreenshots(): Promise<void> {
     options: {
       size: { type: 'string', multiple: true, default: SIZES },
       unit: { type: 'string', multiple: true, default: [...UNITS] },
+      'large-text': { type: 'boolean', default: false },
       tour: { type: 'string', multiple: true, default: Object.keys(TOURS) },
     },
   });
@@ -67,19 +79,17 @@ async function captureScreenshots(): Promise<void> {
         { width, height },
         DEVICE_SCALE_FACTOR,
       );
+      const directory = join(
+        OUTPUT_DIRECTORY,
+        `${size}-${unit}${options['large-text'] ? '-large-text' : ''}`,
+      );
+      if (options['large-text']) await enlargeText(app.page);
       for (const scene of tour.scenes) {
         await enterScene(app, scene);
-        await captureScene(
-          app.page,
-          { width, height },
-          join(OUTPUT_DIRECTORY, `${size}-${unit}`, scene.name),
-        );
+        await captureScene(app.page, { width, height }, join(directory, scene.name));
       }
       await app.page.close();
-      console.log(
-        `${OUTPUT_DIRECTORY}/${size}-${unit}: ${tourName}`,
-        ...new Set(app.consoleProblems),
-      );
+      console.log(`${directory}: ${tourName}`, ...new Set(app.consoleProblems));
     }
   } finally {
     await preview.stopPreview();

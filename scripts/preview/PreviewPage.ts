@@ -48,6 +48,16 @@ export class PreviewPage {
     await this.page.getByRole('combobox', { name }).selectOption({ label });
   }
 
+  /** Resolves after the frame in which the app has rendered for the new size. */
+  async resizeViewport(viewport: Viewport): Promise<void> {
+    await this.page.setViewportSize(viewport);
+    await this.page.evaluate(() =>
+      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))).then(
+        () => null,
+      ),
+    );
+  }
+
   async waitForText(text: string | RegExp): Promise<void> {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }

@@ -161,7 +161,7 @@ export const TOURS: Record<string, Tour> = {
         'Start listening',
         waitForText('2 of 3'),
       ),
-      createScene('tap-timeout', waitForText('Not enough clear taps')),
+      createScene('tap-timeout', waitForText('Try again')),
     ],
   },
   'in-progress': {

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+
+import { findLayoutFaults } from './findLayoutFaults';
+import { enterScene, TOURS } from '../../scripts/preview/scenes';
+import { startPreview } from '../../scripts/preview/startPreview';
+
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+
+let preview;
+
+before(async () => {
+  preview = await startPreview();
+});
+after(() => preview.stopPreview());
+
+test('add a racket, log a match, and find both after a restart', async () => {
+  const app = await preview.openApp('data=empty', PHONE);
+  await app.pressControls('Add racket');
+  await app.fillFields({ Name: 'Blade 98', Tension: '52' });
+  await app.pressControls('Save', 'Add record', 'Increase tension', 'Increase tension', 'Save');
+  await app.page.getByLabel('Perceived 48 lbs → estimated 47.5 lbs').waitFor();
+
+  await app.loadApp();
+  const cardLabel = await app.findControl('Blade 98').getAttribute('aria-label');
+  assert.match(cardLabel, /^Blade 98, 47\.5 lbs, Fresh, 19 matches left, Restring \w{3} \d/);
+  await app.page.close();
+});
+
+for (const [name, { query, scenes }] of Object.entries(TOURS)) {
+  test(`the "${name}" tour has no small target, overflow or console warning`, async () => {
+    const app = await preview.openApp(query, PHONE);
+    const faults = [];
+    for (const scene of scenes) {
+      await enterScene(app, scene);
+      for (const viewport of [SMALL_PHONE, PHONE]) {
+        await app.resizeViewport(viewport);
+        const sceneFaults = await app.page.evaluate(findLayoutFaults);
+        faults.push(...sceneFaults.map((fault) => `${scene.name} at ${viewport.width}: ${fault}`));
+      }
+    }
+    await app.page.close();
+    assert.deepEqual([...faults, ...app.consoleProblems], []);
+  });
+}
