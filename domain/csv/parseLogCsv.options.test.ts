@@ -77,6 +77,19 @@ test('a blank racketName counts as missing', () => {
 });
 
 describe('date order', () => {
+  test('dates that probably start with a two-digit year are refused, not misread', () => {
+    const { fileError } = parseWithOptions('Date,Tension\n26.03.14,52\n26.04.02,52');
+    expect(fileError).toMatch(/Write the years in full/);
+  });
+
+  test.each([
+    ['Date,Tension\n14.11.26,52', '2026-11-14'],
+    ['Date,Tension\n26.03.25,52\n03.04.25,52', '2025-03-26'],
+    ['Date (dd.mm.yy),Tension\n26.03.14,52', '2014-03-26'],
+  ])('%j ends its dates with the year', (text, expected) => {
+    expect(parseWithOptions(text).restrings[0].date).toBe(expected);
+  });
+
   test.each([
     ['another date', 'Date,Tension\n3/4/26,52\n3/14/26,52'],
     ['the header', 'Date (mm/dd/yy),Tension\n3/4/26,52'],
