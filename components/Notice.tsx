@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, createTint } from '@/constants/colors';
+import { preventUnitWrap } from '@/domain/units';
 
 import { AppText } from './AppText';
 import { ListCard } from './Card';
@@ -26,7 +27,7 @@ export function NoticeRow({ message, icon = 'bulb-outline', isError, action }: P
       />
       <Fill>
         <AppText role={isError ? 'alert' : undefined} style={styles.message}>
-          {message}
+          {preventUnitWrap(message)}
         </AppText>
         {action && (
           <View style={styles.action}>

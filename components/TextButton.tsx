@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -10,10 +13,14 @@ export interface TextAction {
 
 export function TextButton({ label, onPress }: TextAction) {
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <AppText variant="action" color={colors.primary}>
         {label}
       </AppText>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingVertical: spacing.item },
+});

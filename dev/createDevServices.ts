@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import type * as Device from '@/device/createDeviceServices';
 import type { Services } from '@/services/Services';
 import type { StorageService } from '@/services/StorageService';
 
@@ -26,15 +27,15 @@ function createPrefixedStorage(prefix: string): StorageService {
   };
 }
 
-async function createPlatformServices(options: DevOptions): Promise<Services> {
+function createPlatformServices(options: DevOptions): Services {
   if (Platform.OS === 'web') return createBrowserServices(options);
-  // Imported late, because device packages warn or throw when a browser loads them.
-  const { createDeviceServices } = await import('@/device/createDeviceServices');
-  return createDeviceServices();
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- A browser must not load device packages.
+  const device: typeof Device = require('@/device/createDeviceServices');
+  return device.createDeviceServices();
 }
 
 export async function createDevServices(options: DevOptions): Promise<Services> {
-  const services = await createPlatformServices(options);
+  const services = createPlatformServices(options);
   if (options.ads) services.ads = new FakeAdService(options.ads);
   if (options.microphone) services.microphone = new FakeMicrophoneService(options.microphone);
 
@@ -49,5 +50,6 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     await seedSampleData(services, { ...options, hasPhotos: Platform.OS === 'web' });
   }
   if (options.storage === 'failing') memoryStorage.remainingWriteCount = 0;
+  if (options.storage === 'stalled') services.storage.getItem = () => new Promise(() => {});
   return services;
 }

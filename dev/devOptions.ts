@@ -15,7 +15,7 @@ const optionsSchema = z.object({
   ads: z.optional(z.enum(AD_BEHAVIORS)),
   microphone: z.optional(z.enum(MICROPHONE_BEHAVIORS)),
   permissions: z.optional(z.literal('denied')),
-  storage: z.optional(z.enum(['failing', 'slow'])),
+  storage: z.optional(z.enum(['failing', 'slow', 'stalled'])),
 });
 
 export type DevOptions = z.infer<typeof optionsSchema>;

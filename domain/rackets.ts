@@ -29,6 +29,10 @@ export function isActiveRacket(racket: Racket): boolean {
   return !racket.isRetired;
 }
 
+export function isPlayable(racket: Racket): boolean {
+  return isActiveRacket(racket) && !racket.hasBrokenStrings;
+}
+
 export function findRacketByName(rackets: readonly Racket[], name: string): Racket | undefined {
   const key = normalizeName(name);
   return rackets.find((racket) => normalizeName(racket.name) === key);

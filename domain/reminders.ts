@@ -3,6 +3,7 @@ import { setHours } from 'date-fns/setHours';
 import { findById } from './arrays';
 import { addCalendarDays, parseCalendarDate } from './dates';
 import { filterByRacket, type Logbook } from './logbook';
+import { isPlayable } from './rackets';
 import { getBadge } from './restringForecast';
 import type { Racket } from './schemas';
 import { findLatestEntry } from './stringLives';
@@ -16,7 +17,7 @@ export interface ReminderChanges {
 
 function needsReminder(racket: Racket | undefined, { settings }: Logbook): boolean {
   if (!racket || !settings.notificationsOn) return false;
-  return getBadge(racket.condition) !== 'OK' && !racket.isRetired && !racket.hasBrokenStrings;
+  return getBadge(racket.condition) !== 'OK' && isPlayable(racket);
 }
 
 function getCurrentRestringId({ restrings }: Logbook, racketId: string): string | undefined {

@@ -19,7 +19,7 @@ export const SPORTS = ['tennis', 'badminton'] as const;
 export const STRING_TYPES = ['POLY', 'MULTI', 'HYBRID'] as const;
 export const FEELS = ['crisp', 'normal', 'dull', 'dead'] as const;
 export const UNITS = ['lbs', 'kg'] as const;
-export const SORT_ORDERS = ['name', 'recentlyUsed', 'mostWorn'] as const;
+const SORT_ORDERS = ['name', 'recentlyUsed', 'mostWorn'] as const;
 
 function createTextSchema(maxLength: number) {
   return z.string().check(z.maxLength(maxLength, `Use ${maxLength} characters or fewer`));

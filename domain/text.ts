@@ -33,3 +33,8 @@ export function compareText(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+/** "2 rackets and 47 records". */
+export function formatLogbookSize(racketCount: number, recordCount: number): string {
+  return `${formatCount(racketCount, 'racket')} and ${formatCount(recordCount, 'record')}`;
+}

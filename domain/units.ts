@@ -74,3 +74,8 @@ export function fitTensionToRange(
     unit === 'kg' && getDisplayTension(clampedLbs, unit) === getDisplayTension(tensionLbs, unit);
   return clampedLbs === tensionLbs || isDisplayedLimit ? clampedLbs : null;
 }
+
+/** Joins each tension in `text` to its unit with a no-break space. */
+export function preventUnitWrap(text: string): string {
+  return text.replace(/(\d) (lbs|kg)\b/g, '$1\u00A0$2');
+}

@@ -36,7 +36,7 @@ export function RacketDetailScreen({ navigation, route }: ScreenProps<'RacketDet
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    navigation.goBack();
+    navigation.popToTop();
     deleteRacket(racketId);
   }
 

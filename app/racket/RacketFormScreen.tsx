@@ -72,7 +72,7 @@ export function RacketFormScreen({ navigation, route: { params } }: ScreenProps<
     <FormScreen title={TITLES[params?.mode ?? 'add']} form={form} headerAction={unitSwitch}>
       <TextField
         label="Name"
-        placeholder="What you call this racket"
+        placeholder="Model or nickname"
         autoCapitalize="words"
         {...bindField('name')}
       />

@@ -9,7 +9,7 @@ import { useConfirm } from '@/components/overlay/useConfirm';
 import { Screen } from '@/components/screen/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useActions, useAppState } from '@/contexts/StoreContext';
-import { formatCount } from '@/domain/text';
+import { formatLogbookSize } from '@/domain/text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLogbook } from '@/hooks/useLogbook';
 
@@ -32,7 +32,7 @@ export function RecoveryScreen() {
   const isUnreadable = useAppState(({ status }) => status === 'unreadable');
   const { rackets, records } = useLogbook();
   const [hasRetried, setHasRetried] = useState(false);
-  const readableData = `${formatCount(rackets.length, 'racket')} and ${formatCount(records.length, 'record')}`;
+  const readableData = formatLogbookSize(rackets.length, records.length);
 
   const retrying = useAsyncAction(async () => {
     await loadData();

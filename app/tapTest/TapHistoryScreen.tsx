@@ -3,6 +3,7 @@ import { StackHeader } from '@/components/screen/Headers';
 import { MissingItemScreen } from '@/components/screen/MissingItemScreen';
 import { Screen } from '@/components/screen/Screen';
 import { StatusMessage } from '@/components/StatusMessage';
+import { isPlayable } from '@/domain/rackets';
 import { useRacket, useTapTestLives } from '@/hooks/useLogbook';
 import { usePagedItems } from '@/hooks/usePagedItems';
 
@@ -24,13 +25,12 @@ export function TapHistoryScreen({ navigation, route }: ScreenProps<'TapHistory'
 
   const currentTests = lives.at(-1)?.entries ?? [];
   const [reference] = currentTests;
-  const canTest = !racket.isRetired && !racket.hasBrokenStrings;
 
   return (
     <Screen
       header={<StackHeader title={`Tap tests · ${racket.name}`} />}
       footer={
-        canTest && (
+        isPlayable(racket) && (
           <Button
             label="New tap test"
             icon="mic"

@@ -6,7 +6,7 @@ import { getRemainingRatio, isEarlyEstimate } from '@/domain/restringForecast';
 import type { Racket } from '@/domain/schemas';
 import { listSparklineValues } from '@/domain/tensionHistory';
 import { joinDetails } from '@/domain/text';
-import { formatStrungTension } from '@/domain/units';
+import { formatStrungTension, preventUnitWrap } from '@/domain/units';
 import { useRacketHistory, useToday, useUnit } from '@/hooks/useLogbook';
 
 import { AppText } from '../AppText';
@@ -38,7 +38,7 @@ export function RacketCard({ racket, isSelected }: { racket: Racket; isSelected?
           {joinDetails(
             racket.manufacturer,
             stringing?.stringType,
-            stringing && `strung at ${formatStrungTension(stringing, unit)}`,
+            stringing && `strung at ${preventUnitWrap(formatStrungTension(stringing, unit))}`,
           )}
         </AppText>
         <SpreadRow style={styles.figureRow}>

@@ -19,7 +19,7 @@ export function TabHeader({ title, logo, children }: HeaderProps & { logo?: Reac
   const isCompact = useIsCompact();
   return (
     <Row style={styles.tabHeader}>
-      {logo}
+      {!(isCompact && children) && logo}
       <AppText
         variant={logo || isCompact ? 'subtitle' : 'title'}
         role="heading"

@@ -23,7 +23,7 @@ export class PreviewPage {
 
   async loadApp(url = this.page.url()): Promise<void> {
     await this.page.goto(url, { timeout: LOAD_TIMEOUT_MS });
-    await this.page.getByRole('heading').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+    await this.page.locator('#root > *').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
   }
 
   /** A string matches the whole name, or the part of it before a comma. */

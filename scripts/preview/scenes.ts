@@ -57,7 +57,7 @@ export const TOURS: Record<string, Tour> = {
   'first-run': {
     query: 'data=empty',
     scenes: [
-      createScene('home-empty'),
+      createScene('home-empty', waitForText('No rackets yet')),
       createScene('statistics-empty', 'Statistics'),
       createScene('settings-empty', 'Settings'),
       createScene('rackets-empty', 'Rackets'),
@@ -88,7 +88,7 @@ export const TOURS: Record<string, Tour> = {
   records: {
     query: 'data=season',
     scenes: [
-      createScene('home'),
+      createScene('home', waitForText('Recent')),
       createScene('record-form', 'Add record'),
       createScene('record-form-practice', 'Practice', 'MULTI'),
       createScene('photo-source-sheet', 'Add photo'),
@@ -97,6 +97,17 @@ export const TOURS: Record<string, Tour> = {
       createScene('photo-viewer', 'View photo 2'),
       createScene('record-delete-confirmation', 'Close', 'Delete record'),
       createScene('history', 'Cancel', 'Back', 'See all'),
+      createScene(
+        'record-deleted',
+        'Yesterday',
+        /matches left/,
+        'All records',
+        'Yesterday',
+        'Delete record',
+        'Delete',
+        'Back',
+        'Back',
+      ),
     ],
   },
   rackets: {
@@ -190,15 +201,19 @@ export const TOURS: Record<string, Tour> = {
   recovery: {
     query: 'data=damaged',
     scenes: [
-      createScene('recovery'),
+      createScene('recovery', waitForText('Retry')),
       createScene('recovery-confirmation', 'Continue with what is readable'),
     ],
   },
-  'newer-version': { query: 'data=newerVersion', scenes: [createScene('newer-version')] },
+  'newer-version': {
+    query: 'data=newerVersion',
+    scenes: [createScene('newer-version', waitForText('Retry'))],
+  },
+  loading: { query: 'storage=stalled', scenes: [createScene('loading')] },
   'long-text': {
     query: 'data=longText',
     scenes: [
-      createScene('long-home'),
+      createScene('long-home', waitForText('Recent')),
       createScene('long-record-detail', 'Yesterday'),
       createScene('long-record-form', 'Edit record'),
       createScene('long-rackets', 'Close', 'Back', 'Rackets'),
@@ -212,7 +227,10 @@ export const TOURS: Record<string, Tour> = {
   },
   large: {
     query: 'data=large&ads=quick',
-    scenes: [createScene('large-home'), createScene('large-statistics', 'Statistics', 'All')],
+    scenes: [
+      createScene('large-home', waitForText('Recent')),
+      createScene('large-statistics', 'Statistics', 'All'),
+    ],
   },
 };
 

@@ -46,8 +46,6 @@ async function startDevServer() {
   return { url, stopServer: () => server.kill() };
 }
 
-export type Preview = Awaited<ReturnType<typeof startPreview>>;
-
 /** Opens the dev entry in Chromium. `PREVIEW_URL` names a dev server that is already running. */
 export async function startPreview() {
   const server = process.env.PREVIEW_URL ? undefined : await startDevServer();

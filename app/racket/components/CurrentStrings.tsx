@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatCost } from '@/domain/money';
+import { isPlayable } from '@/domain/rackets';
 import type { Racket, Restring, TapTest } from '@/domain/schemas';
 import { buildStringerMessage, formatStringNames } from '@/domain/stringSetup';
 import { describeTapTest } from '@/domain/tapTests';
@@ -34,7 +35,6 @@ export function CurrentStrings({ racket }: { racket: Racket }) {
 
   const { restring, entries: tapTests } = currentLife;
   const routeParams = { racketId: racket.id };
-  const isPlayable = !racket.isRetired && !racket.hasBrokenStrings;
   const cost = restring.cost !== undefined && formatCost(restring.cost, system.getCurrencyCode());
 
   return (
@@ -45,7 +45,7 @@ export function CurrentStrings({ racket }: { racket: Racket }) {
           title={formatStringNames(restring) || `${restring.stringType} strings`}
           subtitle={joinDetails(describeStringAge(racket, today), restring.stringer, cost)}
         />
-        {isPlayable && (
+        {isPlayable(racket) && (
           <ListButton
             icon="mic-outline"
             title="Tap test"
@@ -65,7 +65,7 @@ export function CurrentStrings({ racket }: { racket: Racket }) {
           title="Share with stringer"
           onPress={() => sharing.runAction(restring)}
         />
-        {isPlayable && (
+        {isPlayable(racket) && (
           <ListButton
             icon="flash-outline"
             title="Strings broke"

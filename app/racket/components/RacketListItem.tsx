@@ -16,7 +16,7 @@ import { BORDER_WIDTH, radii, spacing } from '@/constants/layout';
 import type { Racket } from '@/domain/schemas';
 import { formatStringNames } from '@/domain/stringSetup';
 import { capitalizeText, joinDetails } from '@/domain/text';
-import { formatStrungTension } from '@/domain/units';
+import { formatStrungTension, preventUnitWrap } from '@/domain/units';
 import { useRacketHistory, useToday, useUnit } from '@/hooks/useLogbook';
 
 import { describeLastUse, describeStringAge } from '../usageText';
@@ -56,7 +56,7 @@ export function RacketListItem({ racket }: { racket: Racket }) {
             <Row>
               <Fill>
                 {stringing && (
-                  <AppText variant="action">{`${formatStringNames(stringing) || stringing.stringType} at ${formatStrungTension(stringing, unit)}`}</AppText>
+                  <AppText variant="action">{`${formatStringNames(stringing) || stringing.stringType} at ${preventUnitWrap(formatStrungTension(stringing, unit))}`}</AppText>
                 )}
               </Fill>
               <RestringBadge racket={racket} />

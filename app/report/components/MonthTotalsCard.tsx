@@ -26,7 +26,9 @@ export function MonthTotalsCard({ report }: { report: MonthlyReport }) {
               color={isRising ? colors.success : colors.warning}
             />
           )}
-          <AppText variant="caption">{describeMatchTrend(report)}</AppText>
+          <AppText variant="caption" isCentered>
+            {describeMatchTrend(report)}
+          </AppText>
         </Row>
       </Column>
     </CountsCard>

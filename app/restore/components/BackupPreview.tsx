@@ -14,7 +14,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useActions, useAppState } from '@/contexts/StoreContext';
 import { formatTimestampDate } from '@/domain/dates';
 import { filterByRacket, type Logbook } from '@/domain/logbook';
-import { formatCount, joinDetails } from '@/domain/text';
+import { formatCount, formatLogbookSize, joinDetails } from '@/domain/text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useLogbook';
 import type { AppState } from '@/store/appState';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 function describeContent({ rackets, records }: Logbook): string {
-  return `${formatCount(rackets.length, 'racket')} and ${formatCount(records.length, 'record')}`;
+  return formatLogbookSize(rackets.length, records.length);
 }
 
 function describeReplacement({ status, logbook, replacedData }: AppState): string {

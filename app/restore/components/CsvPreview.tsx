@@ -54,7 +54,7 @@ export function CsvPreview({ parsedLog, onDone, onChooseFile, onChangeAnswers }:
     );
   return (
     <Screen
-      header={<StackHeader title={rowCount > 0 ? 'Import' : 'Nothing new to import'} />}
+      header={<StackHeader title={rowCount > 0 ? 'Import' : 'Nothing to import'} />}
       footer={footer}
     >
       <CountsCard counts={{ [`New ${rowNoun}`]: rowCount, 'New racket': newRacketCount }}>

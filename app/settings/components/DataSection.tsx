@@ -7,7 +7,7 @@ import { useConfirm } from '@/components/overlay/useConfirm';
 import { Section } from '@/components/Section';
 import { useActions, useAppState } from '@/contexts/StoreContext';
 import { formatTimestampDate } from '@/domain/dates';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatLogbookSize } from '@/domain/text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLogbook, useToday } from '@/hooks/useLogbook';
 
@@ -26,7 +26,7 @@ export function DataSection() {
     async ({ racketCount, recordCount, replacedAt }: NonNullable<typeof replacedData>) => {
       const isConfirmed = await askConfirmation({
         title: 'Undo restore?',
-        message: `This brings back the ${formatCount(racketCount, 'racket')} and ${formatCount(recordCount, 'record')} that were replaced on ${formatTimestampDate(replacedAt, today)}. What is here now is kept, so you can swap back.`,
+        message: `This brings back the ${formatLogbookSize(racketCount, recordCount)} that were replaced on ${formatTimestampDate(replacedAt, today)}. What is here now is kept, so you can swap back.`,
         confirmLabel: 'Swap data',
       });
       if (isConfirmed) await undoRestore();
