@@ -1,11 +1,5 @@
 import { createContext } from 'react';
 import type { HostInstance } from 'react-native';
 
-export interface ScrollControls {
-  scrollIntoView(node: HostInstance | null): void;
-  /** The field to keep visible when the keyboard opens. */
-  setFocusedField(field: HostInstance | null): void;
-}
-
-/** Null outside a scrolling screen. */
-export const ScrollContext = createContext<ScrollControls | null>(null);
+/** Scrolls the enclosing screen until `node` is visible. Null outside a scrolling screen. */
+export const ScrollContext = createContext<((node: HostInstance | null) => void) | null>(null);

@@ -128,7 +128,7 @@ function RestringForm({ context, prefilledValues }: FormProps) {
       <StringSetupFields form={form} />
       {!restring && !isBeforeCurrentStrings && (
         <AppText variant="caption" isCentered>
-          The match count starts again from this date.
+          New strings start the match count again.
         </AppText>
       )}
     </FormScreen>

@@ -15,28 +15,25 @@ export interface FieldProps {
   hint?: string;
 }
 
-/** A label above a control, and its error or hint below. Scrolls into view on focus and on error. */
+/** A label, a control, and its error or hint. An error or `needsAttention` scrolls it into view. */
 export function Field({
   label,
   error,
   hint,
-  isFocused,
+  needsAttention,
   children,
-}: FieldProps & { isFocused?: boolean; children: ReactNode }) {
-  const scrollControls = use(ScrollContext);
+}: FieldProps & { needsAttention?: boolean; children: ReactNode }) {
+  const scrollIntoView = use(ScrollContext);
   const fieldRef = useRef<HostInstance>(null);
   const hasError = error !== undefined;
 
   useEffect(() => {
-    if (hasError) scrollControls?.scrollIntoView(fieldRef.current);
-  }, [hasError, scrollControls]);
+    if (hasError) scrollIntoView?.(fieldRef.current);
+  }, [hasError, scrollIntoView]);
 
   useEffect(() => {
-    if (!isFocused) return;
-    scrollControls?.setFocusedField(fieldRef.current);
-    scrollControls?.scrollIntoView(fieldRef.current);
-    return () => scrollControls?.setFocusedField(null);
-  }, [isFocused, scrollControls]);
+    if (needsAttention) scrollIntoView?.(fieldRef.current);
+  }, [needsAttention, scrollIntoView]);
 
   return (
     <View ref={fieldRef} collapsable={false} testID={`field-${label}`} style={styles.field}>

@@ -32,7 +32,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint} isFocused={isFocused}>
+    <Field label={label} error={error} hint={hint} needsAttention={isFocused}>
       <FieldBox hasError={error !== undefined} isFocused={isFocused}>
         <TextInput
           aria-label={label}

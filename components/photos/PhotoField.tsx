@@ -69,7 +69,7 @@ export function PhotoField(props: PhotoPickerOptions) {
           ? 'That photo could not be added. Check that your phone has free space, then try again.'
           : undefined
       }
-      isFocused={deniedSource !== undefined}
+      needsAttention={deniedSource !== undefined}
     >
       {hasPhotos ? <PhotoGrid cells={[...thumbnails, addButton]} /> : addButton}
       {deniedSource && (

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import {
   type HostInstance,
   type LayoutChangeEvent,
@@ -9,7 +9,8 @@ import {
 } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { ScrollContext, type ScrollControls } from '@/contexts/ScrollContext';
+import { ScrollContext } from '@/contexts/ScrollContext';
+import { clampToRange } from '@/domain/numbers';
 
 interface Props {
   /** Extra space after the content, so that it can scroll clear of a floating button. */
@@ -17,43 +18,36 @@ interface Props {
   children: ReactNode;
 }
 
-/** A ScrollView that keeps the focused field visible as the keyboard shrinks it. */
+/** A ScrollView that reveals a field on request, and again when the keyboard shrinks the view. */
 export function ScrollingContent({ bottomInset, children }: Props) {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<HostInstance>(null);
-  const focusedFieldRef = useRef<HostInstance | null>(null);
+  const revealedNodeRef = useRef<HostInstance | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
   const isScrollPendingRef = useRef(false);
 
-  const controls = useMemo<ScrollControls>(() => {
-    function scrollToNode(node: HostInstance) {
+  const scrollIntoView = useCallback((node: HostInstance | null) => {
+    // Of the requests in one frame the first wins, which is the topmost field with an error.
+    if (!node || isScrollPendingRef.current) return;
+    isScrollPendingRef.current = true;
+    revealedNodeRef.current = node;
+
+    requestAnimationFrame(() => {
       isScrollPendingRef.current = false;
       if (!contentRef.current) return;
       node.measureLayout(contentRef.current, (_left, top, _width, nodeHeight) => {
         const { offset, height } = viewportRef.current;
-        const minOffset = top + nodeHeight + spacing.block - height;
-        const maxOffset = Math.max(0, top - spacing.block);
-        scrollViewRef.current?.scrollTo({ y: Math.min(Math.max(offset, minOffset), maxOffset) });
+        const min = top + nodeHeight + spacing.screen - height;
+        const max = Math.max(0, top - spacing.block);
+        scrollViewRef.current?.scrollTo({ y: clampToRange(offset, { min, max }) });
       });
-    }
-
-    return {
-      setFocusedField(field) {
-        focusedFieldRef.current = field;
-      },
-      scrollIntoView(node) {
-        // Of the requests in one frame the first wins, which is the topmost field with an error.
-        if (!node || isScrollPendingRef.current) return;
-        isScrollPendingRef.current = true;
-        requestAnimationFrame(() => scrollToNode(node));
-      },
-    };
+    });
   }, []);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const hasShrunk = layout.height < viewportRef.current.height;
     viewportRef.current.height = layout.height;
-    if (hasShrunk) controls.scrollIntoView(focusedFieldRef.current);
+    if (hasShrunk) scrollIntoView(revealedNodeRef.current);
   }
 
   return (
@@ -72,7 +66,7 @@ export function ScrollingContent({ bottomInset, children }: Props) {
         collapsable={false}
         style={[styles.content, { paddingBottom: spacing.screen + bottomInset }]}
       >
-        <ScrollContext value={controls}>{children}</ScrollContext>
+        <ScrollContext value={scrollIntoView}>{children}</ScrollContext>
       </View>
     </ScrollView>
   );

@@ -28,6 +28,21 @@ test('add a racket, log a match, and find both after a restart', async () => {
   await app.page.close();
 });
 
+test('saving scrolls an offscreen field error into view', async () => {
+  const app = await preview.openApp('data=season', SMALL_PHONE);
+  await app.pressControls('Add record');
+  await app.fillFields({ Note: 'x'.repeat(501) });
+  await app.pressControls('Date', 'Cancel', 'Save');
+
+  const footerBox = await app.page.getByText('Check the fields marked above').boundingBox();
+  const errorBottom = await app.page.waitForFunction((footerTop) => {
+    const { bottom } = document.querySelector('[role=alert]').getBoundingClientRect();
+    return bottom < footerTop - 20 && bottom;
+  }, footerBox.y);
+  assert.ok((await errorBottom.jsonValue()) > 0);
+  await app.page.close();
+});
+
 for (const [name, { query, scenes }] of Object.entries(TOURS)) {
   test(`the "${name}" tour has no small target, overflow or console warning`, async () => {
     const app = await preview.openApp(query, PHONE);

@@ -5,7 +5,7 @@ import { ListButton } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useActions } from '@/contexts/StoreContext';
 import type { Racket } from '@/domain/schemas';
-import { formatInteger } from '@/domain/text';
+import { formatCount, joinDetails } from '@/domain/text';
 import { useToday } from '@/hooks/useLogbook';
 
 import { describeLastUse } from '../usageText';
@@ -22,8 +22,10 @@ export function RacketActions({ racket }: { racket: Racket }) {
         <ListButton
           icon="list-outline"
           title="All records"
-          subtitle={describeLastUse(racket, today)}
-          value={formatInteger(racket.totalMatches)}
+          subtitle={joinDetails(
+            formatCount(racket.totalMatches, 'record'),
+            describeLastUse(racket, today),
+          )}
           onPress={() => navigation.navigate('RecordHistory', { racketId })}
         />
         <ListButton

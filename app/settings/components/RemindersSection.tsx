@@ -43,7 +43,7 @@ export function RemindersSection() {
         </Touchable>
         {isBlocked && (
           <SpreadRow style={styles.blockedRow}>
-            <Row>
+            <Row style={styles.blockedMessage}>
               <Icon name="alert-circle" size={18} color={colors.warning} />
               <AppText variant="caption">Notifications blocked</AppText>
             </Row>
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.neutralBar },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.text },
+  blockedMessage: { paddingVertical: 10 },
   blockedRow: { paddingVertical: 4 },
 });
