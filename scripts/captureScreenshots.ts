@@ -5,8 +5,8 @@ import type { Page } from 'playwright-core';
 
 import { UNITS } from '@/domain/schemas';
 
+import { enterState, FLOWS } from './preview/flows';
 import type { Viewport } from './preview/PreviewPage';
-import { enterScene, TOURS } from './preview/scenes';
 import { startPreview } from './preview/startPreview';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -59,23 +59,23 @@ async function captureScreenshots(): Promise<void> {
       size: { type: 'string', multiple: true, default: SIZES },
       unit: { type: 'string', multiple: true, default: [...UNITS] },
       'large-text': { type: 'boolean', default: false },
-      tour: { type: 'string', multiple: true, default: Object.keys(TOURS) },
+      flow: { type: 'string', multiple: true, default: Object.keys(FLOWS) },
     },
   });
   const runs = options.size.flatMap((size) =>
-    options.unit.flatMap((unit) => options.tour.map((tourName) => ({ size, unit, tourName }))),
+    options.unit.flatMap((unit) => options.flow.map((flowName) => ({ size, unit, flowName }))),
   );
 
   const preview = await startPreview();
   try {
-    for (const { size, unit, tourName } of runs) {
-      const tour = TOURS[tourName];
+    for (const { size, unit, flowName } of runs) {
+      const flow = FLOWS[flowName];
       const [width, height] = size.split('x').map(Number);
-      if (!tour || !width || !height)
-        throw new Error(`Unknown --tour "${tourName}" or invalid --size "${size}"`);
+      if (!flow || !width || !height)
+        throw new Error(`Unknown --flow "${flowName}" or invalid --size "${size}"`);
 
       const app = await preview.openApp(
-        `${tour.query}&unit=${unit}`,
+        `${flow.query}&unit=${unit}`,
         { width, height },
         DEVICE_SCALE_FACTOR,
       );
@@ -84,12 +84,12 @@ async function captureScreenshots(): Promise<void> {
         `${size}-${unit}${options['large-text'] ? '-large-text' : ''}`,
       );
       if (options['large-text']) await enlargeText(app.page);
-      for (const scene of tour.scenes) {
-        await enterScene(app, scene);
-        await captureScene(app.page, { width, height }, join(directory, scene.name));
+      for (const state of flow.states) {
+        await enterState(app, state);
+        await captureScene(app.page, { width, height }, join(directory, state.name));
       }
       await app.page.close();
-      console.log(`${directory}: ${tourName}`, ...new Set(app.consoleProblems));
+      console.log(`${directory}: ${flowName}`, ...new Set(app.consoleProblems));
     }
   } finally {
     await preview.stopPreview();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { findLayoutFaults } from './findLayoutFaults';
-import { enterScene, TOURS } from '../../scripts/preview/scenes';
+import { enterState, FLOWS } from '../../scripts/preview/flows';
 import { startPreview } from '../../scripts/preview/startPreview';
 
 const PHONE = { width: 390, height: 844 };
@@ -43,16 +43,16 @@ test('saving scrolls an offscreen field error into view', async () => {
   await app.page.close();
 });
 
-for (const [name, { query, scenes }] of Object.entries(TOURS)) {
-  test(`the "${name}" tour has no small target, overflow or console warning`, async () => {
+for (const [name, { query, states }] of Object.entries(FLOWS)) {
+  test(`the "${name}" flow has no small target, overflow or console warning`, async () => {
     const app = await preview.openApp(query, PHONE);
     const faults = [];
-    for (const scene of scenes) {
-      await enterScene(app, scene);
+    for (const state of states) {
+      await enterState(app, state);
       for (const viewport of [SMALL_PHONE, PHONE]) {
         await app.resizeViewport(viewport);
-        const sceneFaults = await app.page.evaluate(findLayoutFaults);
-        faults.push(...sceneFaults.map((fault) => `${scene.name} at ${viewport.width}: ${fault}`));
+        const stateFaults = await app.page.evaluate(findLayoutFaults);
+        faults.push(...stateFaults.map((fault) => `${state.name} at ${viewport.width}: ${fault}`));
       }
     }
     await app.page.close();
