@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { waitForDelay } from '@/dev/fakes/waitForDelay';
 import { listPhotoFiles } from '@/test/createTestServices';
 import { createLogbook, createRacket } from '@/test/factories';
 import { pressControls, queryControls } from '@/test/interactions';
-import { renderApp, restartApp } from '@/test/renderApp';
+import { advanceTime, renderApp, restartApp } from '@/test/renderApp';
 
 const ADD_PHOTO = ['Add photo', 'Choose from gallery'];
 
@@ -31,6 +32,16 @@ test('a saved photo survives a restart', async () => {
 
 test('a cancelled form leaves exactly the files that were there', async () => {
   await pressControls('Remove photo 1', ...ADD_PHOTO, 'Close', 'Discard');
+  expect(listPhotoFiles(services)).toEqual(['photos/frame.jpg']);
+});
+
+test('a photo that finishes processing after its form has closed is deleted', async () => {
+  const pickPhotos = services.photos.pickPhotos.bind(services.photos);
+  jest
+    .spyOn(services.photos, 'pickPhotos')
+    .mockImplementation(() => waitForDelay(1000).then(pickPhotos));
+  await pressControls(...ADD_PHOTO, 'Close');
+  await advanceTime(1000);
   expect(listPhotoFiles(services)).toEqual(['photos/frame.jpg']);
 });
 

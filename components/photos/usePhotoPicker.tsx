@@ -45,7 +45,11 @@ export function usePhotoPicker({ photoUris, onChange, onBeforePick }: PhotoPicke
         />
       </BottomSheet>
     ));
-    if (source) await picking.runAction(source);
+    if (!source) return;
+    // A pick can finish after its form has closed. Resuming then deletes the unused photo.
+    const resumeCleanup = pausePhotoCleanup();
+    await picking.runAction(source);
+    resumeCleanup();
   }
 
   return { addPhotos, deniedSource, isPicking: picking.isRunning, hasFailed: picking.hasFailed };
