@@ -7,6 +7,7 @@ export interface Viewport {
 
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
+const RESIZE_DELAY_MS = 150;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch'] as const;
 
 /** Operates the app in a browser by the roles and names that a player perceives. */
@@ -48,14 +49,11 @@ export class PreviewPage {
     await this.page.getByRole('combobox', { name }).selectOption({ label });
   }
 
-  /** Resolves after the frame in which the app has rendered for the new size. */
+  /** Resolves once the app has had time to render for the new size. */
   async resizeViewport(viewport: Viewport): Promise<void> {
     await this.page.setViewportSize(viewport);
-    await this.page.evaluate(() =>
-      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))).then(
-        () => null,
-      ),
-    );
+    await this.page.waitForFunction((width) => innerWidth === width, viewport.width);
+    await this.page.waitForTimeout(RESIZE_DELAY_MS);
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
