@@ -32,12 +32,15 @@ export function addCalendarMonths(month: string, monthCount: number): string {
   return getMonth(toCalendarDate(addMonths(parseISO(month), monthCount)));
 }
 
-/** "Feb 14", with the year when it is not the year of `today`. */
+/** Just across New Year, the year is obvious and would only lengthen every row. */
+const MAX_DAYS_WITHOUT_YEAR = 120;
+
+/** "Feb 14", with the year when `date` is in another year and not near `today`. */
 export function formatShortDate(date: string, today: string): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  // Just across New Year, the year is obvious and would only lengthen every row.
-  const isNearby = Math.abs(countDaysBetween(date, today)) <= 120;
-  return format(parseISO(date), isCurrentYear || isNearby ? 'MMM d' : 'MMM d, yyyy');
+  const omitsYear =
+    isCurrentYear || Math.abs(countDaysBetween(date, today)) <= MAX_DAYS_WITHOUT_YEAR;
+  return format(parseISO(date), omitsYear ? 'MMM d' : 'MMM d, yyyy');
 }
 
 /** The local date of an ISO timestamp, as `formatShortDate` writes it. */

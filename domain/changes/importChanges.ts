@@ -1,3 +1,4 @@
+import { createId } from '../ids';
 import { DEFAULT_THRESHOLD } from '../limits';
 import { filterByRacket, type Logbook } from '../logbook';
 import type { RacketImport } from '../planImport';
@@ -10,11 +11,6 @@ import { followLatestStringing } from './restringChanges';
 
 /** Every new racket has at least one restring. */
 export type ImportedLog = readonly RacketImport[];
-
-interface Generators {
-  createId(): string;
-  createTimestamp(): string;
-}
 
 function addImportedRacket(
   logbook: Logbook,
@@ -54,7 +50,7 @@ function addImportedRestrings(logbook: Logbook, { id }: Racket, restrings: Restr
 function applyRacketImport(
   logbook: Logbook,
   racketImport: RacketImport,
-  { createId, createTimestamp }: Generators,
+  createTimestamp: () => string,
 ): Logbook {
   const { storedRacket } = racketImport;
   const racketId = storedRacket?.id ?? createId();
@@ -74,9 +70,13 @@ function applyRacketImport(
   return { ...next, records: next.records.concat(records) };
 }
 
-export function applyImport(logbook: Logbook, log: ImportedLog, generators: Generators): Logbook {
+export function applyImport(
+  logbook: Logbook,
+  log: ImportedLog,
+  createTimestamp: () => string,
+): Logbook {
   return log.reduce(
-    (next, racketImport) => applyRacketImport(next, racketImport, generators),
+    (next, racketImport) => applyRacketImport(next, racketImport, createTimestamp),
     logbook,
   );
 }

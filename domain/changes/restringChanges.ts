@@ -18,7 +18,10 @@ function mapRecordsToStrungType(
   return strungTypes;
 }
 
-/** Gives `racket` the type and default minimum of its latest stringing, when that one changed. */
+/**
+ * Gives `racket` the default minimum of its latest stringing, and also that stringing's type when
+ * the stringing or its type changed.
+ */
 export function followLatestStringing(
   racket: Racket,
   previousRestrings: readonly Restring[],

@@ -29,9 +29,10 @@ function inferDateOrder(header: string, candidateLists: DateCandidate[][]): Date
  */
 function mayStartWithYear(candidatesByText: Map<string, DateCandidate[]>, today: string): boolean {
   const shortDates = [...candidatesByText].filter(([text]) => SHORT_NUMERIC_DATE.test(text));
+  const referenceDate = parseCalendarDate(today);
   const yearFirstDates: string[] = [];
   for (const [text] of shortDates) {
-    const [candidate] = parseDate(`20${text.trim()}`, parseCalendarDate(today));
+    const [candidate] = parseDate(`20${text.trim()}`, referenceDate);
     if (!candidate || candidate.date > today) return false;
     yearFirstDates.push(candidate.date);
   }

@@ -1,13 +1,9 @@
 import { findById } from '../arrays';
 import { PERCEIVED_TENSION_RANGE_LBS } from '../limits';
 import { clampToRange, parseDecimal, sumBy } from '../numbers';
+import type { RacketHistory } from '../racketHistory';
 import type { MatchRecord, Racket, Restring, StringType } from '../schemas';
-import {
-  buildStringLives,
-  compareEntries,
-  type StringLife,
-  type TimelineEntry,
-} from '../stringLives';
+import { buildStringLives, compareEntries, type TimelineEntry } from '../stringLives';
 import {
   computeEstimatedTension,
   computeModelTension,
@@ -20,12 +16,9 @@ const DEFAULT_SET_COUNT = 3;
 /** Sorts an unsaved record after every stored entry of its date. */
 const UNSAVED_CREATED_AT = '9999-12-31T23:59:59.999Z';
 
-export interface RecordFormContext {
-  /** The racket that the form's `racketId` refers to, and its history. */
+/** The racket that the form's `racketId` refers to, and its history. */
+export interface RecordFormContext extends RacketHistory {
   racket: Racket;
-  records: readonly MatchRecord[];
-  restrings: readonly Restring[];
-  lives: readonly StringLife[];
   /** The record being edited, which can belong to another racket. */
   editedRecord?: MatchRecord;
   today: string;

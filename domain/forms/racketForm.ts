@@ -117,8 +117,9 @@ function findDuplicateNameError(
   name: string,
   { rackets, source }: RacketFormContext,
 ): string | undefined {
-  const namesake = findRacketByName(rackets, name);
-  if (!namesake || (source?.mode === 'edit' && source.racket.id === namesake.id)) return undefined;
+  const sameNameRacket = findRacketByName(rackets, name);
+  if (!sameNameRacket || (source?.mode === 'edit' && source.racket.id === sameNameRacket.id))
+    return undefined;
   return `You already have a racket with this name. Try “${createDuplicateName(name, rackets)}”`;
 }
 

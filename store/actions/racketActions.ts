@@ -33,8 +33,7 @@ export function createRacketActions({
       store.setState({ selectedRacketId: racketId });
     },
 
-    /** Returns the new racket's id. */
-    addRacket({ racket, firstStringing }: RacketFormOutput): string {
+    addRacket({ racket, firstStringing }: RacketFormOutput): void {
       const racketId = createId();
       const stringing = {
         id: createId(),
@@ -43,7 +42,6 @@ export function createRacketActions({
         createdAt: createTimestamp(),
       };
       commitChange(addRacket(getLogbook(), racket, stringing), [racketId]);
-      return racketId;
     },
 
     updateRacket(racketId: string, changes: Partial<RacketInput>): void {

@@ -1,5 +1,4 @@
 import { applyImport, type ImportedLog } from '@/domain/changes/importChanges';
-import { createId } from '@/domain/ids';
 import { type Logbook, recomputeLogbook } from '@/domain/logbook';
 
 import type { ActionContext } from '../createActionContext';
@@ -58,7 +57,7 @@ export function createRestoreActions(context: ActionContext) {
     continueWithReadableData: () => replaceLogbook(getLogbook),
 
     importLog(log: ImportedLog): void {
-      const logbook = applyImport(getLogbook(), log, { createId, createTimestamp });
+      const logbook = applyImport(getLogbook(), log, createTimestamp);
       commitChange(
         logbook,
         logbook.rackets.map(({ id }) => id),

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { FakeStorageService } from '@/dev/fakes/FakeStorageService';
 import { createNewRecordValues } from '@/domain/forms/recordForm';
 import { listPhotoUris } from '@/domain/logbook';
@@ -178,4 +180,7 @@ test('the number of fault points is the one in docs/data.md', async () => {
   for (const [, setupName, runAction] of CASES)
     faultPointCount += (await runToCompletion(setupName, runAction)).writeCount;
   expect(faultPointCount).toBe(168);
+  expect(readFileSync('docs/data.md', 'utf8')).toMatch(
+    new RegExp(`\\b${faultPointCount}\\s+fault\\s+points`),
+  );
 });

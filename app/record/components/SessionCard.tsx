@@ -26,24 +26,21 @@ interface Props {
   sport: Sport;
 }
 
-export function SessionCard({ form: { values, errors, setFields }, sets, sport }: Props) {
+export function SessionCard({ form: { values, bindField, setFields }, sets, sport }: Props) {
   return (
     <Card style={styles.card}>
       <SegmentedControl
         label="Kind of session"
         options={SESSION_OPTIONS}
-        value={values.isPractice}
-        onChange={(isPractice) => setFields({ isPractice })}
+        {...bindField('isPractice')}
       />
       {values.isPractice ? (
         <TextField
           label="Minutes played"
           inputMode="numeric"
           suffix="min"
-          value={values.practiceMinutes}
-          error={errors.practiceMinutes}
           hint={`Counts as ${formatCount(sets, 'set')}, at one set per ${PRACTICE_MINUTES_PER_SET[sport]} minutes.`}
-          onChange={(practiceMinutes) => setFields({ practiceMinutes })}
+          {...bindField('practiceMinutes')}
         />
       ) : (
         <Row style={styles.setsRow}>
