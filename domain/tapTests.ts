@@ -6,11 +6,16 @@ import { formatCount } from './text';
 const MIN_CHANGE_PERCENT = 2;
 
 /**
- * Tension lost since the reference, in whole percent. Negative when the strings ring higher.
+ * The share of tension lost since the reference. Negative when `frequencyHz` is the higher one.
  * Tension is proportional to the square of the frequency.
  */
+export function computeLossRatio(frequencyHz: number, referenceFrequencyHz: number): number {
+  return 1 - (frequencyHz / referenceFrequencyHz) ** 2;
+}
+
+/** The loss in whole percent, or 0 when its magnitude is below `MIN_CHANGE_PERCENT`. */
 export function computeLossPercent(frequencyHz: number, referenceFrequencyHz: number): number {
-  const lossPercent = 100 * (1 - (frequencyHz / referenceFrequencyHz) ** 2);
+  const lossPercent = 100 * computeLossRatio(frequencyHz, referenceFrequencyHz);
   return Math.abs(lossPercent) < MIN_CHANGE_PERCENT ? 0 : Math.round(lossPercent);
 }
 

@@ -9,6 +9,7 @@ import { divideOrNull } from '@/domain/numbers';
 import { type Sport, SPORTS } from '@/domain/schemas';
 import type { TapMeasurement } from '@/domain/tapMeasurement/createTapDetector';
 import { measureFrequency } from '@/domain/tapMeasurement/measureFrequency';
+import { computeLossRatio } from '@/domain/tapTests';
 
 const USAGE = `Usage: npm run evaluate:taps -- DIRECTORY
 
@@ -138,7 +139,7 @@ function printSeries(directory: string, sport: Sport): void {
     }
     const { frequencyHz } = measurement;
     referenceFrequencyHz ??= frequencyHz;
-    const loss = 1 - (frequencyHz / referenceFrequencyHz) ** 2;
+    const loss = computeLossRatio(frequencyHz, referenceFrequencyHz);
     console.log(`  ${hours} h: ${frequencyHz.toFixed(1)} Hz, loss ${formatPercent(loss, 1)}`);
   }
 }

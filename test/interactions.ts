@@ -1,15 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { CONTROL_ROLES, createNamePattern } from '@/scripts/preview/controlQueries';
+
 import { setToday } from './createTestServices';
 import { advanceTime } from './renderApp';
 
-const CONTROL_ROLE = /^(button|tab|radio|switch)$/;
-
-/** A string matches the whole accessible name, or the part of it before a comma. */
-function createNamePattern(name) {
-  return typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}(,|$)`) : name;
-}
+const CONTROL_ROLE = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
 
 export function queryControls(name) {
   return screen

@@ -1,5 +1,6 @@
 import type { MicrophoneService, SampleListener } from '@/services/MicrophoneService';
 
+import { splitSignal } from '../audio/splitSignal';
 import { synthesizeTaps } from '../audio/synthesizeTaps';
 
 export const MICROPHONE_BEHAVIORS = [
@@ -48,10 +49,7 @@ export class FakeMicrophoneService implements MicrophoneService {
   private createTapBuffers(tapCount: number): Float32Array[] {
     return this.frequenciesHz.flatMap((frequencyHz) => {
       const samples = synthesizeTaps({ frequencyHz, sampleRate: SAMPLE_RATE, tapCount });
-      const bufferCount = Math.ceil(samples.length / BUFFER_LENGTH);
-      return Array.from({ length: bufferCount }, (_, index) =>
-        samples.subarray(index * BUFFER_LENGTH, (index + 1) * BUFFER_LENGTH),
-      );
+      return splitSignal(samples, BUFFER_LENGTH);
     });
   }
 }

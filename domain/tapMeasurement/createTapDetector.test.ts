@@ -1,5 +1,6 @@
+import { splitSignal } from '@/dev/audio/splitSignal';
 import { synthesizeTaps } from '@/dev/audio/synthesizeTaps';
-import { SAMPLE_RATE, splitSignal, synthesizeSilence, synthesizeTone } from '@/test/audio/signals';
+import { SAMPLE_RATE, synthesizeSilence, synthesizeTone } from '@/test/audio/signals';
 
 import { createTapDetector, REQUIRED_TAP_COUNT } from './createTapDetector';
 

@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { CONTROL_ROLES, createNamePattern } from './controlQueries';
+
 export interface Viewport {
   width: number;
   height: number;
@@ -8,7 +10,6 @@ export interface Viewport {
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 const RESIZE_DELAY_MS = 150;
-const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch'] as const;
 
 /** Operates the app in a browser by the roles and names that a player perceives. */
 export class PreviewPage {
@@ -27,9 +28,8 @@ export class PreviewPage {
     await this.page.locator('#root > *').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
   }
 
-  /** A string matches the whole name, or the part of it before a comma. */
   findControl(name: string | RegExp): Locator {
-    const pattern = typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}(,|$)`) : name;
+    const pattern = createNamePattern(name);
     return CONTROL_ROLES.map((role) => this.page.getByRole(role, { name: pattern }))
       .reduce((union, locator) => union.or(locator))
       .first();

@@ -26,12 +26,6 @@ export function concatenateSignals(signals: Float32Array[]): Float32Array {
   return Float32Array.from(signals.flatMap((signal) => Array.from(signal)));
 }
 
-export function splitSignal(samples: Float32Array, bufferLength: number): Float32Array[] {
-  return Array.from({ length: Math.ceil(samples.length / bufferLength) }, (_, index) =>
-    samples.subarray(index * bufferLength, (index + 1) * bufferLength),
-  );
-}
-
 /** Adds `background`, scaled so that the RMS level of `signal` exceeds it by `snrDb`. */
 export function mixSignals(
   signal: Float32Array,
