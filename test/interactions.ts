@@ -28,6 +28,13 @@ export async function pressControls(...names) {
   }
 }
 
+/** Both presses arrive before the next render. */
+export async function pressControlTwice(name) {
+  const { onClick } = getControl(name).props;
+  await act(async () => [1, 2].forEach(() => onClick({})));
+  await advanceTime();
+}
+
 export function getInput(label) {
   return screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
 }

@@ -8,6 +8,7 @@ import {
   getInput,
   getRacketCard,
   pressControls,
+  pressControlTwice,
   queryControls,
 } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
@@ -77,6 +78,14 @@ test('the threshold and the minimum follow the sport, tension and type until edi
   await fillFields({ Tension: '27' });
   expect(getInput('Restring after')).toHaveDisplayValue('15');
   expect(getInput('Minimum tension')).toHaveDisplayValue('21');
+});
+
+test('Save tapped twice before the next render stores one racket', async () => {
+  const services = await renderApp();
+  await pressControls('Add racket');
+  await fillFields({ Name: 'Blade 98', Tension: '52' });
+  await pressControlTwice('Save');
+  expect((await loadStore(services)).getLogbook().rackets).toHaveLength(1);
 });
 
 test('a new player can switch to kg from the form', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as chartFrame from '@/components/charts/ChartFrame';
 import * as recordRow from '@/components/RecordRow';
@@ -19,10 +19,11 @@ import {
   moveSlider,
   pickDate,
   pressControls,
+  pressControlTwice,
   queryControls,
   selectOption,
 } from '@/test/interactions';
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 import { loadStore } from '@/test/storeHelpers';
 
 const badmintonRacket = createRacket({
@@ -115,9 +116,7 @@ test("sets start at the racket's previous record, and stop at 10", async () => {
 
 test('Save tapped twice before the next render stores one record', async () => {
   const services = await openForm();
-  const { onClick } = getControl('Save').props;
-  await act(async () => [1, 2].forEach(() => onClick({})));
-  await advanceTime();
+  await pressControlTwice('Save');
   expect(await loadRecords(services)).toHaveLength(1);
 });
 

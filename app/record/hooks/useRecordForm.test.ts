@@ -19,6 +19,14 @@ async function startDraft() {
   return services;
 }
 
+async function restartWhileTakingPhoto(services) {
+  jest.spyOn(services.photos, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+  await pressControls('Add photo', 'Take a photo');
+  await terminateApp(services);
+  services.photos.hasPendingPhoto = true;
+  await launchApp(services);
+}
+
 test('an unsaved form reopens after the app is ended', async () => {
   await restartApp(await startDraft());
   expect(getInput('Note')).toHaveDisplayValue('Half written');
@@ -55,13 +63,16 @@ test('the draft outlives a save that never reached storage', async () => {
 test('when the app is ended with the camera open, the draft and the photo are restored', async () => {
   const services = await startDraft();
   await pressControls('Add photo', 'Choose from gallery');
-  jest.spyOn(services.photos, 'pickPhotos').mockReturnValue(new Promise(() => {}));
-  await pressControls('Add photo', 'Take a photo');
-  await terminateApp(services);
-  services.photos.hasPendingPhoto = true;
-  await launchApp(services);
+  await restartWhileTakingPhoto(services);
 
   expect(getInput('Note')).toHaveDisplayValue('Half written');
   expect(screen.getByText('Photos 2/3')).toBeOnTheScreen();
   expect(listPhotoFiles(services)).toHaveLength(2);
+});
+
+test('an unchanged form also reopens when the app is ended with the camera open', async () => {
+  const services = await renderApp(createLogbook());
+  await pressControls('Add record');
+  await restartWhileTakingPhoto(services);
+  expect(screen.getByText('Photos 1/3')).toBeOnTheScreen();
 });
